@@ -38,6 +38,10 @@ export function addRoutes(app: FastifyInstance, services: Services, handlers: re
     parseJson(request, body.toString() || '{}', done),
   );
 
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header('x-server-time', services.clock());
+    done();
+  });
   app.setNotFoundHandler((_, reply) => refuse(reply, new Refusal('not_found')));
   app.setErrorHandler((error: FastifyError, _, reply) => {
     if (error.statusCode === 413) return refuse(reply, new Refusal('too_large'));
@@ -55,7 +59,7 @@ export function addRoutes(app: FastifyInstance, services: Services, handlers: re
       url: path,
       bodyLimit: maxUploadBytes ?? MAX_JSON_BYTES,
       async handler(request, reply) {
-        reply.header('cache-control', 'no-store').header('x-server-time', services.clock());
+        reply.header('cache-control', 'no-store');
         try {
           return await runOperation(services, handler, callFrom(request));
         } catch (error) {

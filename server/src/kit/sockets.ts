@@ -75,7 +75,7 @@ export function serveSocket(services: Services, socket: WebSocket): void {
   socket.on('pong', () => {
     answeredPing = true;
   });
-  socket.once('message', (greeting) => {
+  socket.once('message', (greeting: Buffer) => {
     clearTimeout(greetingTimer);
     join(greeting.toString()).catch((error) => socket.close(error instanceof Refusal ? SIGNED_OUT : TRY_AGAIN_LATER));
   });
