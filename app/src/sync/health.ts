@@ -1,4 +1,4 @@
-import { createValue } from './value';
+import { createValue } from '../state/value';
 
 /** Judged by whether requests succeed, since a phone can have full bars and no route to the server. */
 export const online = createValue(true);

@@ -1,8 +1,8 @@
 import type { Instant } from '@society-gate/core/kit/time';
 import { createStore } from 'tinybase/store';
 import { openShelf } from '../platform/storage';
+import { createValue } from '../state/value';
 import { toDisk } from './health';
-import { createValue } from './value';
 
 /** A write that waits on this device. This is a stored format: later releases must read it. */
 export interface OutboxEntry<Input = unknown> {

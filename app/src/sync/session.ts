@@ -2,7 +2,7 @@ import type { OutputOf } from '@society-gate/core/kit/operation';
 import type { Membership, readMe } from '@society-gate/core/members/contract';
 import { preferences, tabPreferences } from '../platform/preferences';
 import { secrets } from '../platform/secrets';
-import { createValue, useValue } from './value';
+import { createValue, useValue } from '../state/value';
 
 export type Account = OutputOf<typeof readMe>;
 

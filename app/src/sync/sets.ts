@@ -1,11 +1,11 @@
 import type { Operation } from '@society-gate/core/kit/operation';
 import { useSyncExternalStore } from 'react';
 import type * as v from 'valibot';
+import { useValue } from '../state/value';
 import { cache, mergeRow, type Row, revisionOf, rowsIn, tableOf } from './cache';
 import { online } from './health';
 import { type OutboxEntry, outbox } from './outbox';
 import { acting, useActing } from './session';
-import { useValue } from './value';
 
 /** Rows that a role keeps on the device, so that its screens open at once and work offline. */
 export interface SyncedSet<Item extends Row = Row> {

@@ -1,0 +1,38 @@
+import { defineWords } from './language';
+
+export const commonWords = defineWords({
+  hi: {
+    back: 'वापस',
+    close: 'बंद करें',
+    save: 'सेव करें',
+    next: 'आगे',
+    undo: 'वापस लें',
+    retry: 'फिर कोशिश करें',
+    search: 'खोजें',
+    erase: 'मिटाएँ',
+    remove: (name: string) => `${name} हटाएँ`,
+    loading: 'लोड हो रहा है…',
+    offline: 'इंटरनेट नहीं है। इंटरनेट आने पर यह दिखेगा।',
+    error: 'यह खुल नहीं पाया। फिर कोशिश करें।',
+    name: 'नाम',
+    mobile: 'मोबाइल नंबर',
+    roles: { resident: 'निवासी', guard: 'गार्ड', admin: 'पदाधिकारी', shopkeeper: 'दुकानदार' },
+  },
+  en: {
+    back: 'Back',
+    close: 'Close',
+    save: 'Save',
+    next: 'Next',
+    undo: 'Undo',
+    retry: 'Try again',
+    search: 'Search',
+    erase: 'Erase',
+    remove: (name) => `Remove ${name}`,
+    loading: 'Loading…',
+    offline: 'No internet. This will show once it is back.',
+    error: 'This could not be opened. Please try again.',
+    name: 'Name',
+    mobile: 'Mobile number',
+    roles: { resident: 'Resident', guard: 'Guard', admin: 'Office bearer', shopkeeper: 'Shopkeeper' },
+  },
+});
