@@ -21,10 +21,13 @@ export const ROW_PROBLEMS = [
 ] as const;
 export type RowProblem = (typeof ROW_PROBLEMS)[number];
 
-/** Why a whole file was refused, with the HTTP status. `missing_column` names it in `column`. */
+/** Why a whole file was refused, with the HTTP status. Those about a column name it in `column`. */
 export const FILE_REFUSALS = {
   missing_column: 422,
   too_many_rows: 422,
   unreadable_file: 422,
   empty_file: 422,
+  no_header: 422,
+  repeated_column: 422,
+  unclosed_quote: 422,
 } as const;
