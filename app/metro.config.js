@@ -1,11 +1,7 @@
+const { resolve } = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// The shared rules and the hoisted packages lie beside this workspace.
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [resolve(__dirname, '../core'), resolve(__dirname, '../node_modules')],
+});

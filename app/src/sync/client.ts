@@ -1,7 +1,7 @@
 import { Download, type InputOf, type Operation, type OutputOf, toHttp } from '@society-gate/core/kit/operation';
 import { Refusal } from '@society-gate/core/kit/refusal';
 import axios from 'axios';
-import { serverUrl } from '../platform/server';
+import { host } from '../platform/host';
 import { learnServerTime } from './clock';
 import { online } from './health';
 import { endSession, session } from './session';
@@ -25,7 +25,7 @@ export interface SendOptions {
   token?: string;
 }
 
-const http = axios.create({ baseURL: serverUrl, validateStatus: () => true });
+const http = axios.create({ baseURL: host.serverUrl, validateStatus: () => true });
 
 http.interceptors.request.use(
   (request) => {

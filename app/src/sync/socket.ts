@@ -1,5 +1,5 @@
 import { ACCESS_CHANGED, HEARTBEAT_MS, SIGNED_OUT, type SocketMessage } from '@society-gate/core/kit/realtime';
-import { serverUrl } from '../platform/server';
+import { host } from '../platform/host';
 import { backoffMs } from './health';
 
 /** A connection that a mobile network has dropped stays open and silent, so silence counts as a close. */
@@ -41,7 +41,7 @@ export function connectSocket(
   }
 
   function open(): void {
-    const opening = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`);
+    const opening = new WebSocket(`${host.serverUrl.replace(/^http/, 'ws')}/ws`);
     socket = opening;
     wait(SILENCE_MS, lost);
     opening.onopen = () => opening.send(JSON.stringify({ token }));

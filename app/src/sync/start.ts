@@ -1,5 +1,5 @@
 import { channelName, type SocketMessage } from '@society-gate/core/kit/realtime';
-import { onNetworkLost, onWake } from '../platform/presence';
+import { host } from '../platform/host';
 import { forgetCache, loadCache } from './cache';
 import { catchUp, plan, refreshRevised, type SyncPlan } from './catch-up';
 import { online, storageFailing } from './health';
@@ -57,8 +57,8 @@ export async function startSync(given: SyncPlan): Promise<void> {
   session.subscribe(() => follow().catch(reportStorageFault));
   startSending();
   setInterval(catchUp, POLL_MS);
-  onNetworkLost(() => online.set(false));
-  onWake(() => {
+  host.onNetworkLost(() => online.set(false));
+  host.onWake(() => {
     connection?.retryNow();
     catchUp();
     flushOutbox();

@@ -1,5 +1,5 @@
 import type { Language } from '@society-gate/core/auth/contract';
-import { announceLanguage } from '../platform/locale';
+import { host } from '../platform/host';
 import { preferences } from '../platform/preferences';
 import { createValue, useValue } from '../state/value';
 
@@ -7,11 +7,11 @@ export type Words<T> = Record<Language, T>;
 
 /** Hindi until the person says otherwise, since many Hindi speakers' phones are set to English. */
 export const language = createValue<Language>(preferences.get('language') === 'en' ? 'en' : 'hi');
-announceLanguage(language.get());
+host.announceLanguage(language.get());
 
 export function setLanguage(next: Language): void {
   language.set(next);
-  announceLanguage(next);
+  host.announceLanguage(next);
   preferences.set('language', next);
 }
 

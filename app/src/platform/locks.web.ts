@@ -1,0 +1,5 @@
+import type { Exclusively } from './locks.types';
+
+/** A page on plain HTTP has no locks. Idempotency keys then make a second tab's send harmless. */
+export const exclusively: Exclusively = async (name, job) =>
+  navigator.locks ? navigator.locks.request(name, job) : job();
