@@ -11,6 +11,8 @@ export interface SyncPlan {
   setsOf(role: Role): readonly SyncedSet[];
   /** Fetches and shows the device's alerts. */
   checkInbox(): Promise<void>;
+  /** Hears every socket event, for all of the person's memberships. */
+  onEvent?(event: string, payload: unknown): void;
 }
 
 export const plan: SyncPlan = { setsOf: () => [], checkInbox: async () => undefined };

@@ -15,6 +15,7 @@ let connection: Connection | undefined;
 let followed: Session | undefined;
 
 function receive({ channel, event, payload }: SocketMessage): void {
+  plan.onEvent?.(event, payload);
   if (event === 'ready') catchUp();
   if (event === 'revised') refreshRevised();
   if (event === 'inbox') plan.checkInbox();

@@ -17,6 +17,10 @@ export function later(from: Instant, byMs: number): Instant {
   return instant(Date.parse(from) + byMs);
 }
 
+export function earlier(a: Instant, b: Instant): Instant {
+  return a.localeCompare(b) < 0 ? a : b;
+}
+
 export function clamp(moment: Instant, earliest: Instant, latest: Instant): Instant {
   if (moment > latest) return latest;
   return moment < earliest ? earliest : moment;

@@ -20,13 +20,7 @@ export const REASONS = ['intercom', 'visitor_phoned', 'sent_someone', 'resident_
 export type Reason = (typeof REASONS)[number];
 
 /** Something that happened at the gate against the record, kept for the office to see. */
-export const VISIT_FLAGS = [
-  'entered_after_decline',
-  'entered_without_approval',
-  'code_used_twice',
-  'code_not_valid',
-  'pass_revoked',
-] as const;
+export const VISIT_FLAGS = ['entered_after_decline', 'entered_without_approval'] as const;
 export type VisitFlag = (typeof VISIT_FLAGS)[number];
 
 const text = v.nullable(v.string());

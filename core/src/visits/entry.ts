@@ -1,4 +1,4 @@
-import { type Instant, later, SECOND_MS } from '../kit/time';
+import { earlier, type Instant, later, SECOND_MS } from '../kit/time';
 import type { Visit } from './contract';
 import { asOf } from './deadlines';
 
@@ -10,7 +10,7 @@ export type Entry = Pick<Visit, Required> &
 
 /** A new visit. The server stores this, and a phone shows it while the entry waits to be sent. */
 export function startVisit({ answerSeconds, occurredAt, settledAtGate, ...known }: Entry, now: Instant): Visit {
-  const createdAt = occurredAt && occurredAt < now ? occurredAt : now;
+  const createdAt = earlier(occurredAt ?? now, now);
   const visit: Visit = {
     version: 1,
     gateName: null,

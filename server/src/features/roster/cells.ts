@@ -13,6 +13,7 @@ export interface Line {
 /** Room for titles and empty rows around the largest roster. */
 const MAX_LINES = 10 * MAX_ROSTER_ROWS;
 const MAX_UNPACKED_BYTES = 8 * 1024 * 1024;
+const CELL_ADDRESS = /<(?:\w+:)?(?:c|row)(?=\s)[^<>]*?\sr\s*=\s*["']([A-Z]*)(\d+)["']/g;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 function numbered(rows: readonly (readonly unknown[])[]): Line[] {
@@ -46,9 +47,7 @@ function withinLimits(workbook: Buffer): Buffer {
   });
   // The reader fills in every cell up to the farthest one named, however few there are.
   for (const part of Object.values(parts)) {
-    for (const [, column = '', row] of Buffer.from(part)
-      .toString()
-      .matchAll(/(?:\br|ref)\s*=\s*["'](?:[A-Z]+\d+:)?([A-Z]*)(\d+)["']/g)) {
+    for (const [, column = '', row] of Buffer.from(part).toString().matchAll(CELL_ADDRESS)) {
       if (Number(row) > MAX_LINES) throw new Refusal('too_many_rows');
       if (column.length > 2) throw new Refusal('too_large');
     }

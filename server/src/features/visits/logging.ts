@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedOf } from '@society-gate/core/kit/operation';
 import { notFound, Refusal } from '@society-gate/core/kit/refusal';
-import type { Instant } from '@society-gate/core/kit/time';
+import { earlier, type Instant } from '@society-gate/core/kit/time';
 import type { createVisit } from '@society-gate/core/visits/contract';
 import { asOf } from '@society-gate/core/visits/deadlines';
 import { startVisit } from '@society-gate/core/visits/entry';
@@ -40,19 +40,14 @@ export async function placeOf(work: Work, flatId: string, gateId: string | undef
 
 export async function logVisitor(work: Work, input: ParsedOf<typeof createVisit>, guard: Member): Promise<StoredVisit> {
   const { id = randomUUID(), occurredAt = work.now, flatId } = input;
-  const { tenancyId, ...place } = await placeOf(
-    work,
-    flatId,
-    input.gateId,
-    occurredAt < work.now ? occurredAt : work.now,
-  );
+  const { tenancyId, ...place } = await placeOf(work, flatId, input.gateId, earlier(occurredAt, work.now));
   const entry = { ...input, ...place, id, societyId: work.societyId, loggedBy: guard.userId };
   const visit = { ...startVisit(entry, work.now), tenancyId };
 
   if (!(await insertVisit(work, visit))) {
-    const earlier = await lockVisit(work, guard, id);
-    if (earlier.flatId !== flatId || earlier.loggedBy !== guard.userId) throw new Refusal('id_in_use');
-    return asOf(earlier, work.now);
+    const first = await lockVisit(work, guard, id);
+    if (first.flatId !== flatId || first.loggedBy !== guard.userId) throw new Refusal('id_in_use');
+    return asOf(first, work.now);
   }
   if (visit.state === 'pending' && visit.reachable) {
     await alert(work, household(tenancyId), { categoryId: 'visit', data: { visitId: id }, expiresAt: visit.answerBy });

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SocietyGate</string>
+    <string name="app_name">Society Gate</string>
 </resources>
