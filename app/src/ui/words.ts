@@ -2,6 +2,7 @@ import { defineWords } from './language';
 
 export const commonWords = defineWords({
   hi: {
+    appName: 'सोसाइटी गेट',
     back: 'वापस',
     close: 'बंद करें',
     save: 'सेव करें',
@@ -19,6 +20,7 @@ export const commonWords = defineWords({
     roles: { resident: 'निवासी', guard: 'गार्ड', admin: 'पदाधिकारी', shopkeeper: 'दुकानदार' },
   },
   en: {
+    appName: 'Society Gate',
     back: 'Back',
     close: 'Close',
     save: 'Save',

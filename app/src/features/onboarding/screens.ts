@@ -1,0 +1,3 @@
+import { defineScreen } from '../../navigation/stack';
+
+export const helpScreen = defineScreen('help', () => import('./Help'));
