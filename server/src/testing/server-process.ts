@@ -11,7 +11,7 @@ export interface Command {
   /** The first group of the first match in what it prints. Rejects if it ends first. */
   printed(pattern: RegExp): Promise<string>;
   ended: Promise<{ code: number | null; output: string }>;
-  stop(signal?: NodeJS.Signals): Promise<unknown>;
+  stop(signal?: NodeJS.Signals): Command['ended'];
 }
 
 export function tempFolder(): string {

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { Refusal } from '@society-gate/core/kit/refusal';
 import { MAX_ROSTER_ROWS } from '@society-gate/core/roster/contract';
 import { parse } from 'csv-parse/sync';
@@ -24,10 +25,16 @@ function numbered(rows: readonly (readonly unknown[])[]): Line[] {
     .filter(({ cells }) => cells.some((cell) => cell.trim()));
 }
 
-function readText(bytes: Buffer, delimiter: string): Line[] | undefined {
+function readText(text: string, delimiter: string): Line[] | undefined {
   try {
-    const options = { bom: true, delimiter, relax_column_count: true, relax_quotes: true, ltrim: true };
-    return numbered(parse(bytes, options));
+    const options = {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+    };
+    return numbered(parse(text, options));
   } catch {
     // A quote that never closes. With another delimiter it may be no quote at all.
     return undefined;
@@ -70,10 +77,11 @@ export async function* tablesIn(file: Uint8Array): AsyncGenerator<Line[]> {
   if (signature === '504b0304') return yield* await readSheets(bytes);
   // An old .xls workbook, a password-protected one, or a PDF.
   if (signature === 'd0cf11e0' || signature === '25504446') throw new Refusal('unreadable_file');
-  if (bytes.reduce((lines, byte) => lines + Number(byte === 0x0a), 0) > MAX_LINES) throw new Refusal('too_many_rows');
+  const text = legacyHookDecode(bytes, 'utf-8');
+  if (text.split(/\r\n|[\r\n]/, MAX_LINES + 1).length > MAX_LINES) throw new Refusal('too_many_rows');
   let isUnclosed = false;
   for (const delimiter of DELIMITERS) {
-    const table = readText(bytes, delimiter);
+    const table = readText(text, delimiter);
     if (table) yield table;
     else isUnclosed = true;
   }
