@@ -1,5 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // Metro handles import() itself, and Jest does not.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'] } },
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -166,3 +166,17 @@ test('Back closes a step, then a screen, then a tab, and a reload keeps the scre
   await backTo(1, 'साइन आउट');
   await backTo(0, 'नई एंट्री');
 });
+
+test('a double tap on Let in does not let in the next visitor too', async ({ server, society, phoneOf }) => {
+  for (const visit of [await society.logVisit(), await society.logVisit()]) {
+    await server.call(society.resident, changeVisit, { id: visit.id, state: 'approved' });
+  }
+  const guard = await phoneOf(society.guard);
+  await expect(guard.getByTestId('waiting-card')).toHaveCount(2);
+  await guard.clock.setFixedTime(Date.now());
+  await button(guard, 'अंदर जाने दें').first().click();
+  await expect(guard.getByTestId('waiting-card')).toHaveCount(1);
+  await tap(guard, 'अंदर जाने दें', 'अभी अंदर · 1');
+  await expect(guard.getByText('ऑनलाइन', { exact: true }).filter({ visible: true })).toBeVisible();
+  expect((await register(society)).map(({ state }) => state).sort()).toEqual(['approved', 'inside']);
+});

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { Touch } from './Touch';
 import { type Icon, useTheme } from './theme';
-import { RADIUS, SMALL_TARGET, SPACE, type Theme } from './tokens';
+import { RADIUS, SPACE, type Theme } from './tokens';
 
 type Kind = 'main' | 'yes' | 'plain' | 'danger' | 'link';
 
@@ -56,7 +56,7 @@ export function IconButton({
 }: Pick<Props, 'label' | 'onPress'> & { icon: Icon }): ReactElement {
   const theme = useTheme();
   return (
-    <Touch label={label} onPress={onPress} style={styles.iconButton}>
+    <Touch label={label} onPress={onPress} style={[styles.iconButton, { width: theme.target, height: theme.target }]}>
       <Glyph color={theme.text} size={26} />
     </Touch>
   );
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   icon: { flexShrink: 0 },
-  iconButton: { width: SMALL_TARGET, height: SMALL_TARGET, alignItems: 'center', justifyContent: 'center' },
+  iconButton: { alignItems: 'center', justifyContent: 'center' },
 });

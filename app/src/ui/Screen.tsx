@@ -110,7 +110,7 @@ export function Screen({ children, footer, scroll = true, wide, title, ...headin
 
 const styles = StyleSheet.create({
   screen: { flex: 1, width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.m },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.s },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 68, paddingVertical: 2 },
   afterArrow: { marginLeft: -SPACE.m },
   language: {
     minHeight: SMALL_TARGET,

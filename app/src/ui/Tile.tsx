@@ -12,19 +12,21 @@ interface Props {
   /** Makes the tile one of a set of choices. */
   selected?: boolean;
   main?: boolean;
+  /** Stands out from the plain tiles around it, as a search's results do from the keypad. */
+  offered?: boolean;
   size?: 'small' | 'medium' | 'large';
 }
 
 const TEXT = { small: 'quiet', medium: 'label', large: 'title' } as const;
 
-export function Tile({ label, onPress, icon: Glyph, selected, main, size = 'medium' }: Props): ReactElement {
+export function Tile({ label, onPress, icon: Glyph, selected, main, offered, size = 'medium' }: Props): ReactElement {
   const theme = useTheme();
   const isFilled = selected || main;
-  const ink = isFilled ? theme.onFill : theme.text;
+  const ink = isFilled ? theme.onFill : offered ? theme.main : theme.text;
   const look = {
     minHeight: theme.target,
     borderWidth: theme.border,
-    borderColor: isFilled ? theme.main : theme.edge,
+    borderColor: isFilled || offered ? theme.main : theme.edge,
     backgroundColor: isFilled ? theme.main : theme.card,
     paddingVertical: Glyph ? SPACE.s : SPACE.xs,
   };

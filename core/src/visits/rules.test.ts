@@ -30,7 +30,7 @@ function forEveryStep(check) {
       for (const { actor, state, afterMs, isQueued, offline } of steps) {
         const change = { state, offline, reason: 'intercom', occurredAt: isQueued ? now : undefined };
         now = later(now, afterMs);
-        let after;
+        let after: typeof before | undefined;
         try {
           after = applyChange(before, change, actor, now);
         } catch (error) {

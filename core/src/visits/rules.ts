@@ -64,10 +64,10 @@ function guardUpdate(visit: Visit, change: Change, actor: Actor, at: Instant): U
 
 function recordDecision(visit: Visit, change: Change & { state: Decision }, actor: Actor, at: Instant): Update {
   const { state, reason } = change;
-  const agrees = visit.decision === state || visit.state === state;
-  if (agrees && (visit.decidedBy === actor.userId || change.occurredAt)) return undefined;
+  if (visit.decision === state && (visit.decidedBy === actor.userId || change.occurredAt)) return undefined;
   // Keeping a parcel lets nobody in, so it needs no word from the flat.
   const keepsParcel = state === 'left_at_gate';
+  if (keepsParcel && visit.state === state) return undefined;
   if (keepsParcel && visit.state === 'approved' && isParcel(visit)) return { state };
   requireUndecided(visit, state);
   if (!keepsParcel && !guardMayDecide(visit, change.offline === true)) throw new Refusal('flat_may_answer');

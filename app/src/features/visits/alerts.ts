@@ -53,7 +53,7 @@ export async function ringForVisitor({ membershipId, data: { visitId = '' } }: A
 }
 
 function isHomeShown(): boolean {
-  return stack.get().length === 0 && (selectedTab.get() ?? homeTab.key) === homeTab.key;
+  return stack.get().length === 0 && (selectedTab.get() || homeTab.key) === homeTab.key;
 }
 
 export async function reportGuardsDecision({ membershipId, data: { visitId = '' } }: Alert): Promise<void> {

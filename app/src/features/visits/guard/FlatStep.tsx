@@ -93,7 +93,7 @@ export function FlatStep({ visitorName, flats, onChange, onSend, action }: Props
       )}
       <TileGrid columns={matches.some(({ label }) => label.length > 7) ? 2 : 3}>
         {matches.map((flat) => (
-          <Tile key={flat.id} label={flat.label} onPress={() => add(flat)} />
+          <Tile key={flat.id} offered label={flat.label} onPress={() => add(flat)} />
         ))}
       </TileGrid>
       <Pending status={status} />

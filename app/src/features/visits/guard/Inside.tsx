@@ -20,6 +20,7 @@ import { draftChange, visitSet } from '../data';
 import { flatsOf, type Group, groupsWith } from '../groups';
 import { VisitorPicture } from '../parts';
 import { visitWords } from '../words';
+import { isSecondTap } from './second-tap';
 import { isUnfinished, withUndo } from './undoable';
 import { guardWords } from './words';
 
@@ -59,7 +60,11 @@ function InsideCard({ group }: { group: Group }): ReactElement {
       </Row>
       {flag && <Notice tone="no" text={flags[flag]} />}
       <Problem of={action} />
-      <Button icon={LogOut} label={words.markExit} onPress={() => action.run(markExit)} />
+      <Button
+        icon={LogOut}
+        label={words.markExit}
+        onPress={() => isSecondTap('exit', visitor.groupId) || action.run(markExit)}
+      />
     </Card>
   );
 }

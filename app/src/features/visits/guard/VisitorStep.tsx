@@ -2,13 +2,12 @@ import type { Purpose, VisitorDetails } from '@society-gate/core/visits/contract
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Camera from 'lucide-react-native/icons/camera';
 import Car from 'lucide-react-native/icons/car';
+import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import type * as v from 'valibot';
 import { Field } from '../../../forms/Field';
 import type { Form } from '../../../forms/form';
-import { Button } from '../../../ui/Button';
 import { useWords } from '../../../ui/language';
-import { Row } from '../../../ui/layout';
 import { Photo } from '../../../ui/Photo';
 import { Screen } from '../../../ui/Screen';
 import { Tile, TileGrid } from '../../../ui/Tile';
@@ -56,11 +55,26 @@ export function VisitorStep({ form, jpeg, onPhoto }: Props): ReactElement {
     form.submit();
   }
 
+  const footer = (
+    <TileGrid columns={3}>
+      <Tile
+        size="small"
+        icon={jpeg ? Check : Camera}
+        offered={Boolean(jpeg)}
+        label={words.photo}
+        onPress={() => setShooting(true)}
+      />
+      <Tile
+        size="small"
+        icon={Car}
+        label={words.vehicle}
+        onPress={() => (hasVehicle ? form.setFocus('vehicleReg') : setHasVehicle(true))}
+      />
+      <Tile main size="small" icon={ArrowRight} label={common.next} onPress={form.submit} />
+    </TileGrid>
+  );
   return (
-    <Screen
-      title={words.whoCame}
-      footer={<Button kind="main" icon={ArrowRight} label={common.next} onPress={form.submit} />}
-    >
+    <Screen title={words.whoCame} footer={footer}>
       <TileGrid columns={4}>
         {PURPOSE_TILES.map((tile) => (
           <Tile
@@ -99,11 +113,7 @@ export function VisitorStep({ form, jpeg, onPhoto }: Props): ReactElement {
       {hasVehicle && (
         <Field form={form} name="vehicleReg" keyboard="capitals" label={words.vehicleNumber} autoFocus={!vehicleReg} />
       )}
-      <Row>
-        {jpeg && <Photo jpeg={jpeg} label={photoOf(visitorName)} size={64} />}
-        <Button grow icon={Camera} label={words.photo} onPress={() => setShooting(true)} />
-        {!hasVehicle && <Button grow icon={Car} label={words.vehicle} onPress={() => setHasVehicle(true)} />}
-      </Row>
+      {jpeg && <Photo jpeg={jpeg} label={photoOf(visitorName)} size={120} />}
       {isShooting && <TakePhoto onTaken={onPhoto} onClose={() => setShooting(false)} />}
     </Screen>
   );

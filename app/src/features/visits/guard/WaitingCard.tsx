@@ -21,6 +21,7 @@ import { flatsOf, type Group } from '../groups';
 import { companyOf, STATE_LOOKS, StateBadge, VisitorPicture } from '../parts';
 import { visitWords } from '../words';
 import { CallFlat } from './CallFlat';
+import { isSecondTap } from './second-tap';
 import { isUnfinished, withUndo } from './undoable';
 import { guardWords } from './words';
 
@@ -90,7 +91,13 @@ export function WaitingCard({ group, now, onSeen }: { group: Group; now: Instant
           <Text variant="label">{visitor.visitorName}</Text>
           <Text variant="quiet">{joinDetails(companyOf(visitor), purposes[visitor.purpose], visitor.vehicleReg)}</Text>
         </Column>
-        {unfinished.length > 0 && <IconButton icon={X} label={words.cancel} onPress={() => action.run(cancel)} />}
+        {unfinished.length > 0 && (
+          <IconButton
+            icon={X}
+            label={words.cancel}
+            onPress={() => isSecondTap('cancel', visitor.groupId) || action.run(cancel)}
+          />
+        )}
       </Row>
       <Problem of={action} />
       {approved.length > 0 && (
@@ -98,10 +105,12 @@ export function WaitingCard({ group, now, onSeen }: { group: Group; now: Instant
           kind="yes"
           icon={LogIn}
           label={approved.length < group.length ? words.letInFor(flatsOf(approved)) : words.letIn}
-          onPress={() => action.run(letIn)}
+          onPress={() => isSecondTap('main', visitor.groupId) || action.run(letIn)}
         />
       )}
-      {unfinished.length === 0 && <Button label={words.ok} onPress={onSeen} />}
+      {unfinished.length === 0 && (
+        <Button label={words.ok} onPress={() => isSecondTap('main', visitor.groupId) || onSeen()} />
+      )}
     </Card>
   );
 }

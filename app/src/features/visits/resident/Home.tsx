@@ -31,7 +31,11 @@ export default function Home(): ReactElement {
   const visits = useRows(visitSet)
     .map((visit) => asOf(visit, now))
     .sort(newestFirst);
-  const cards = visits.filter((visit) => hasCard(visit, now));
+  // A newcomer's card goes below the others, never under a finger that is about to answer one of them.
+  const cards = visits
+    .filter((visit) => hasCard(visit, now))
+    .reverse()
+    .sort((a, b) => Number(a.state === 'left_at_gate') - Number(b.state === 'left_at_gate'));
   const today = visits.filter(
     (visit) => !cards.includes(visit) && (visit.state === 'inside' || indiaDay(visit.createdAt) === indiaDay(now)),
   );
