@@ -40,7 +40,12 @@ export function coalesced(job: () => Promise<void>): () => Promise<void> {
 }
 
 function fetchSet(set: SyncedSet, membershipId: string, revision: number): Promise<void> {
-  const fetch = async (): Promise<Row[]> => (await send(set.read, {}, { membershipId })).items;
+  async function fetch(): Promise<Row[]> {
+    const { items } = await send(set.read, {}, { membershipId });
+    // A reply that comes after sign-out must not put the person's data back on the device.
+    if (session.get()?.membership?.id !== membershipId) throw new Error('No longer acting');
+    return items;
+  }
   return replaceRows(tableOf(membershipId, set.name), revision, fetch);
 }
 

@@ -1,4 +1,4 @@
-import { Download, type InputOf, type Operation, type OutputOf, toHttp } from '@society-gate/core/kit/operation';
+import { type InputOf, type Operation, type OutputOf, toHttp } from '@society-gate/core/kit/operation';
 import { Refusal } from '@society-gate/core/kit/refusal';
 import axios from 'axios';
 import { host } from '../platform/host';
@@ -46,15 +46,13 @@ export async function send<Op extends Operation>(
   const sender = session.get();
   const { url, body } = toHttp(op, input);
   const isUpload = body instanceof Uint8Array;
-  const isDownload = op.output === Download;
   const sentMs = Date.now();
   const response = await http
     .request({
       url,
       method: op.method,
       data: isUpload ? new Uint8Array(body).buffer : body,
-      timeout: isUpload || isDownload ? FILE_TIMEOUT_MS : TIMEOUT_MS,
-      responseType: isDownload ? 'arraybuffer' : 'json',
+      timeout: isUpload ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       headers: {
         'Content-Type': isUpload ? 'application/octet-stream' : 'application/json',
         Authorization: options.token && `Bearer ${options.token}`,
@@ -70,7 +68,7 @@ export async function send<Op extends Operation>(
   if (!response || !online.get()) throw new NotSent(false);
   learnServerTime(serverMs, sentMs, Date.now());
   if (response.status >= 500) throw new NotSent(true);
-  if (response.status < 300) return isDownload ? new Uint8Array(response.data) : response.data;
+  if (response.status < 300) return response.data;
 
   const { code, ...details } = response.data?.error ?? { code: 'forbidden' };
   if (code === 'signed_out' && sender && !options.token) await endSession(sender);

@@ -61,8 +61,3 @@ export function usePages<Op extends PagedOperation>(
     loadMore: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
   };
 }
-
-/** Has every screen that shows this read fetch it again. */
-export function reread(op: Operation): Promise<void> {
-  return queries.invalidateQueries({ queryKey: [op.name] });
-}

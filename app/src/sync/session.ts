@@ -47,7 +47,7 @@ function show(account: Account, token: string, membershipId?: string): void {
 }
 
 /** Continues as someone who has signed in on this device. It needs no network. */
-export async function resume({ userId, membershipId }: Choice): Promise<void> {
+async function resume({ userId, membershipId }: Choice): Promise<void> {
   const account = preferences.get(`account:${userId}`);
   const token = await secrets.get(`token:${userId}`);
   if (account && token) show(JSON.parse(account), token, membershipId);

@@ -28,8 +28,6 @@ interface Props extends Partial<Heading> {
   footer?: ReactNode;
   /** False when the content is a List, which scrolls by itself. */
   scroll?: boolean;
-  /** Uses a laptop's width, for tables and charts. */
-  wide?: boolean;
 }
 
 function LanguageSwitch(): ReactElement {
@@ -59,7 +57,7 @@ function Header({ title, subtitle, onTitlePress, status }: Heading & { status?: 
         <Text variant="title" heading lines={2}>
           {title}
         </Text>
-        {onTitlePress && <ChevronDown color={theme.text} size={20} />}
+        {onTitlePress && <ChevronDown color={theme.text} size={20} style={{ flexShrink: 0 }} />}
       </Row>
       <Row>
         {status}
@@ -88,11 +86,11 @@ function Header({ title, subtitle, onTitlePress, status }: Heading & { status?: 
   );
 }
 
-export function Screen({ children, footer, scroll = true, wide, title, ...heading }: Props): ReactElement {
+export function Screen({ children, footer, scroll = true, title, ...heading }: Props): ReactElement {
   const { home, status, banner } = useContext(ScreenChrome);
   const isShown = useIsShown();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { maxWidth: wide ? 1100 : 640 }]}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header {...(title === undefined && home ? home : { ...heading, title: title ?? '' })} status={status} />
       {isShown && banner}
       {scroll ? (
@@ -109,7 +107,7 @@ export function Screen({ children, footer, scroll = true, wide, title, ...headin
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.m },
+  screen: { flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: SPACE.m },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 68, paddingVertical: 2 },
   afterArrow: { marginLeft: -SPACE.m },
   language: {

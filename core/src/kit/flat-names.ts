@@ -5,7 +5,7 @@ export const MAX_FLAT_NUMBER_LENGTH = 12;
 
 /** A block's name or a flat's number as it is stored. Leading zeros stay: 001 is not 1. */
 export function tidyPlaceName(text: string): string {
-  return latinDigits(withoutInvisibleMarks(text)).normalize('NFC').replace(/\s+/g, ' ').trim();
+  return latinDigits(withoutInvisibleMarks(text)).normalize('NFKC').replace(/\s+/g, ' ').trim();
 }
 
 export function flatLabel(block: string | null, number: string): string {

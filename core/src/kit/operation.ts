@@ -57,9 +57,6 @@ export function parseInput<Op extends Operation>(op: Op, input: unknown): Parsed
 
 export const Upload = v.object({ file: v.custom<Uint8Array>((file) => file instanceof Uint8Array, 'required') });
 
-/** The output of an operation that replies with a file instead of JSON. */
-export const Download = v.custom<Uint8Array>(() => true);
-
 export interface HttpRequest {
   url: string;
   body?: Uint8Array | Record<string, unknown>;

@@ -5,6 +5,7 @@ import type { Tables } from '../../kit/database/tables';
 import { revise } from '../../kit/revisions';
 import { accessChanged } from '../../kit/sockets';
 import type { Work } from '../../kit/work';
+import { endTenancies } from '../flats/tenancies';
 import { lockSociety } from '../society/societies';
 
 export type StoredMember = Tables['membership'] & {
@@ -48,7 +49,7 @@ export async function endMemberships(work: Work, ids: readonly string[]): Promis
     .where('societyId', '=', societyId)
     .where('id', '=', anyId(ids))
     .where('status', '<>', 'removed')
-    .returning(['id', 'userId', 'role'])
+    .returning(['id', 'userId', 'role', 'tenancyId'])
     .execute();
   if (ended.some(({ role, userId }) => role === 'admin' && userId)) await requireOfficeBearer(work);
   await db
@@ -59,7 +60,27 @@ export async function endMemberships(work: Work, ids: readonly string[]): Promis
     work.audit('membership.remove', id, { role });
     if (userId) accessChanged(work, audience.user(userId));
   }
+  await endEmptyTenancies(
+    work,
+    ended.flatMap(({ tenancyId }) => tenancyId ?? []),
+  );
   await membersChanged(work);
+}
+
+/** A family has moved out when its last member is gone. */
+async function endEmptyTenancies(work: Work, ids: readonly string[]): Promise<void> {
+  const remaining = await work.db
+    .selectFrom('membership')
+    .select('tenancyId')
+    .where('societyId', '=', work.societyId)
+    .where('tenancyId', '=', anyId(ids))
+    .where('status', '<>', 'removed')
+    .execute();
+  const livedIn = new Set(remaining.map(({ tenancyId }) => tenancyId));
+  await endTenancies(
+    work,
+    ids.filter((id) => !livedIn.has(id)),
+  );
 }
 
 async function requireOfficeBearer({ db, societyId }: Work): Promise<void> {

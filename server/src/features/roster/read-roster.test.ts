@@ -50,6 +50,7 @@ test.each([
   ['C,1,Ravi,8.1E+09,', 'phone_exponent'],
   ['C,1,Ravi,8100000002/8100000003,', 'two_phones'],
   ['C,1,Ravi,81000000021,', 'bad_phone'],
+  ['C,1.20E+02,Ravi,8100000002,', 'bad_flat'],
   ['C,3-Feb,Ravi,8100000002,', 'flat_is_date'],
   ['C,1,??? ???,8100000002,', 'name_garbled'],
   ['C,1,Ra\u0000vi,8100000002,', 'name_garbled'],

@@ -28,6 +28,8 @@ const DATE = new RegExp(
 /** What is left of Hindi in a file that was not saved as Unicode. */
 const GARBLED = /\?\?|\ufffd|à[¤¥]/;
 
+const EXPONENT = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
+
 class Skip extends Error {
   constructor(readonly problem: RowProblem) {
     super(problem);
@@ -57,7 +59,7 @@ function readName(cell: string): string {
 function readPhone(cell: string): string {
   const text = unwrapped(cell);
   if (!text) throw new Skip('phone_missing');
-  if (/^[\d.,]+e\+?\d+$/i.test(text)) throw new Skip('phone_exponent');
+  if (EXPONENT.test(text)) throw new Skip('phone_exponent');
   const phone = parsePhone(text);
   if (phone) return phone;
   throw new Skip(text.replace(/\D/g, '').length >= 20 ? 'two_phones' : 'bad_phone');
@@ -65,7 +67,7 @@ function readPhone(cell: string): string {
 
 function readPlace(schema: v.GenericSchema<string, string>, text: string, problem: RowProblem): string {
   const place = v.safeParse(schema, text);
-  if (place.success && !GARBLED.test(text)) return place.output;
+  if (place.success && !GARBLED.test(text) && !EXPONENT.test(text)) return place.output;
   throw new Skip(holdsAadhaar(text) ? 'aadhaar' : problem);
 }
 

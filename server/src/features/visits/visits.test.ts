@@ -249,3 +249,17 @@ test('history pages through every visit once, even those of one instant', async 
   expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(105);
   expect(second.next).toBeUndefined();
 });
+
+test('the next family sees nothing of the last, not even an entry of theirs that arrives late', async () => {
+  const occurredAt = server.now();
+  await society.logVisit();
+  server.pass(MINUTE_MS);
+  await server.call(society.admin, removeMember, { id: society.resident.membershipId });
+  expect((await server.call(society.spouse, listVisits, {})).items).toHaveLength(1);
+  await server.call(society.admin, removeMember, { id: society.spouse.membershipId });
+  const newcomer = await society.join('resident', society.flatId);
+  await society.logVisit({ occurredAt });
+  const { id } = await society.logVisit();
+  expect((await server.call(newcomer, listVisits, {})).items).toMatchObject([{ id }]);
+  expect((await server.call(newcomer, readInbox, {})).items).toMatchObject([{ data: { visitId: id } }]);
+});
