@@ -4,7 +4,7 @@ import { flatLabel, placeKey } from '@society-gate/core/kit/flat-names';
 import { notFound, Refusal } from '@society-gate/core/kit/refusal';
 import { instant } from '@society-gate/core/kit/time';
 import { audience } from '../../kit/audience';
-import { anyId, manyRows } from '../../kit/database/database';
+import { anyId, manyRows, noteBulkLoad } from '../../kit/database/database';
 import { revise } from '../../kit/revisions';
 import type { Work } from '../../kit/work';
 
@@ -62,6 +62,7 @@ export async function insertFlats(work: Work, flats: readonly NewFlat[]): Promis
     .returning('id')
     .execute();
   if (added.length === 0) return [];
+  await noteBulkLoad(db, 'flat', added.length);
 
   const { total } = await db
     .selectFrom('flat')
@@ -73,6 +74,7 @@ export async function insertFlats(work: Work, flats: readonly NewFlat[]): Promis
   // The first tenancy reaches back for ever, so an entry of any date belongs to one.
   const tenancies = added.map(({ id }) => ({ societyId, id: randomUUID(), flatId: id, startedAt: instant(0) }));
   await db.insertInto('tenancy').expression(manyRows('tenancy', tenancies)).execute();
+  await noteBulkLoad(db, 'tenancy', added.length);
   for (const { id } of added) work.audit('flat.create', id);
   await flatsChanged(work);
   return added.map(({ id }) => id);

@@ -5,7 +5,7 @@ import { later } from '@society-gate/core/kit/time';
 import { INVITATION_LIFE_MS } from '@society-gate/core/members/contract';
 import { sql } from 'kysely';
 import { audience } from '../../kit/audience';
-import { manyRows } from '../../kit/database/database';
+import { manyRows, noteBulkLoad } from '../../kit/database/database';
 import type { Tables } from '../../kit/database/tables';
 import { accessChanged } from '../../kit/sockets';
 import type { Work } from '../../kit/work';
@@ -37,6 +37,7 @@ export async function invite(work: Work, invitees: readonly Invitee[]): Promise<
     )
     .returning(['id', 'role'])
     .execute();
+  await noteBulkLoad(work.db, 'membership', invited.length);
   for (const { id, role } of invited) work.audit('membership.invite', id, { role });
   if (invited.length) await membersChanged(work);
   return invited.map(({ id }) => id);

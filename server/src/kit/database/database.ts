@@ -28,3 +28,10 @@ export function manyRows(table: keyof Tables, rows: readonly object[]): RawBuild
   const records = rows.map((row) => Object.fromEntries(Object.entries(row).map(([k, value]) => [snakeCase(k), value])));
   return sql`select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)}::json)`;
 }
+
+const BULK_ROWS = 100;
+
+/** After a bulk load the planner still takes a table for empty, and picks joins whose time grows with its square. */
+export async function noteBulkLoad(db: Database, table: keyof Tables, rowsAdded: number): Promise<void> {
+  if (rowsAdded >= BULK_ROWS) await sql`analyze (skip_locked) ${sql.table(table)}`.execute(db);
+}
