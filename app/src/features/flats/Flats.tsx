@@ -1,8 +1,7 @@
 import type { Flat } from '@society-gate/core/flats/contract';
-import { flatSearch } from '@society-gate/core/flats/search';
 import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { open } from '../../navigation/stack';
 import { useRows, useSetStatus } from '../../sync/sets';
 import { Button } from '../../ui/Button';
@@ -16,7 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { importScreen } from '../roster/screens';
 import { AddBlock } from './AddBlock';
-import { blockSet, flatSet } from './data';
+import { blockSet, flatSet, useFlatSearch } from './data';
 import { EditFlat } from './EditFlat';
 import { addFlatsScreen } from './screens';
 import { flatWords } from './words';
@@ -26,7 +25,7 @@ export default function Flats(): ReactElement {
   const flats = useRows(flatSet);
   const blocks = useRows(blockSet);
   const status = useSetStatus(flatSet);
-  const search = useMemo(() => flatSearch(flats), [flats]);
+  const search = useFlatSearch();
   const [typed, setTyped] = useState('');
   const [isAddingBlock, setAddingBlock] = useState(false);
   const [edited, setEdited] = useState<Flat>();

@@ -1,20 +1,18 @@
-import { flatSearch } from '@society-gate/core/flats/search';
 import { inviteMember } from '@society-gate/core/members/contract';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useRequest } from '../../forms/action';
 import { ChoiceField, Field } from '../../forms/Field';
 import { useCheckedForm } from '../../forms/form';
 import { Problem } from '../../forms/Problem';
 import { close } from '../../navigation/stack';
 import { refreshRevised } from '../../sync/catch-up';
-import { useRows } from '../../sync/sets';
 import { Button } from '../../ui/Button';
 import { Input } from '../../ui/Input';
 import { useWords } from '../../ui/language';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/Toast';
 import { commonWords } from '../../ui/words';
-import { flatSet } from '../flats/data';
+import { useFlatSearch } from '../flats/data';
 import { memberWords } from './words';
 
 const ROLES = ['resident', 'guard', 'admin'] as const;
@@ -23,8 +21,7 @@ const MOST_FLATS_SHOWN = 8;
 export default function Invite(): ReactElement {
   const words = useWords(memberWords);
   const common = useWords(commonWords);
-  const flats = useRows(flatSet);
-  const search = useMemo(() => flatSearch(flats), [flats]);
+  const search = useFlatSearch();
   const [typed, setTyped] = useState('');
   const request = useRequest(inviteMember, words.refusals);
   const form = useCheckedForm(

@@ -1,7 +1,6 @@
 import type { Flat } from '@society-gate/core/flats/contract';
-import { flatSearch } from '@society-gate/core/flats/search';
 import Send from 'lucide-react-native/icons/send';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { Action } from '../../../forms/action';
 import { Problem } from '../../../forms/Problem';
 import { useRows, useSetStatus } from '../../../sync/sets';
@@ -17,7 +16,7 @@ import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { Tile, TileGrid } from '../../../ui/Tile';
 import { commonWords } from '../../../ui/words';
-import { flatSet } from '../../flats/data';
+import { flatSet, useFlatSearch } from '../../flats/data';
 import { guardWords } from './words';
 
 /** Enough for one number in every tower of a large society. */
@@ -38,7 +37,7 @@ export function FlatStep({ visitorName, flats, onChange, onSend, action }: Props
   const common = useWords(commonWords);
   const allFlats = useRows(flatSet);
   const status = useSetStatus(flatSet);
-  const search = useMemo(() => flatSearch(allFlats), [allFlats]);
+  const search = useFlatSearch();
   const [typed, setTyped] = useState('');
   const [usesKeyboard, setUsesKeyboard] = useState(false);
   const found = typed ? search(typed).filter(({ id }) => !flats.some((flat) => flat.id === id)) : [];

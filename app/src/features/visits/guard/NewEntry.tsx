@@ -1,16 +1,18 @@
 import type { Flat } from '@society-gate/core/flats/contract';
 import { VisitorDetails } from '@society-gate/core/visits/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import type * as v from 'valibot';
 import { useAction } from '../../../forms/action';
 import { useCheckedForm } from '../../../forms/form';
 import { close, useBack } from '../../../navigation/stack';
+import { useRows } from '../../../sync/sets';
 import { enqueue } from '../../../sync/writes';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { joinDetails } from '../../../ui/format';
 import { useWords } from '../../../ui/language';
+import { flatSet, searchOf } from '../../flats/data';
 import { draftPhoto, draftVisit, hereAndNow } from '../data';
 import { FlatStep } from './FlatStep';
 import { VisitorStep } from './VisitorStep';
@@ -38,6 +40,9 @@ function logEntry(visitor: Visitor, flats: readonly Flat[], jpeg?: string): Prom
 export default function NewEntry(): ReactElement {
   const words = useWords(guardWords);
   const action = useAction();
+  // Indexes the flats while the guard reads the first step.
+  const flatRows = useRows(flatSet);
+  useEffect(() => void setTimeout(() => searchOf(flatRows)), [flatRows]);
   const [visitor, setVisitor] = useState<Visitor>();
   const [flats, setFlats] = useState<readonly Flat[]>([]);
   const [jpeg, setJpeg] = useState<string>();

@@ -1,5 +1,5 @@
 import type { Visit } from '@society-gate/core/visits/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { now } from '../../../sync/clock';
 import { formatWhen, joinDetails } from '../../../ui/format';
 import { ListRow } from '../../../ui/ListRow';
@@ -7,7 +7,8 @@ import { useLanguage, useWords } from '../../../ui/language';
 import { companyOf, StateBadge, VisitorPicture } from '../parts';
 import { visitWords } from '../words';
 
-export function VisitRow({ visit }: { visit: Visit }): ReactElement {
+/** Memoised, because Home draws again every second. */
+export const VisitRow = memo(function VisitRow({ visit }: { visit: Visit }): ReactElement {
   const words = useWords(visitWords);
   const when = formatWhen(visit.createdAt, now(), useLanguage());
   const flags = visit.flags.map((flag) => words.flags[flag]);
@@ -25,4 +26,4 @@ export function VisitRow({ visit }: { visit: Visit }): ReactElement {
       trailing={<StateBadge visit={visit} />}
     />
   );
-}
+});
