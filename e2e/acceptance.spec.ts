@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@society-gate/core/kit/time';
 import { listMembers } from '@society-gate/core/members/contract';
 import { listVisits, readVisit } from '@society-gate/core/visits/contract';
 import { button, chooseFile, logGuest, tap } from './browser';
-import { installed, notificationsOn, test } from './fixtures';
+import { installed, notificationsOn, reload, test } from './fixtures';
 
 test('1. Pending visit reaches the resident', async ({ server, society, phoneOf }) => {
   const [guard, resident] = [await phoneOf(society.guard), await phoneOf(society.resident)];
@@ -82,6 +82,6 @@ test('12. Language switch', async ({ society, phoneOf }) => {
     await tap(page, tab);
     expect((await page.locator('body').ariaSnapshot()).replaceAll('हिन्दी', '')).not.toMatch(/[\u0900-\u097f]/);
   }
-  await page.reload();
+  await reload(page);
   await expect(button(page, 'Settings')).toBeVisible();
 });

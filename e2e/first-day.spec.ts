@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { sampleRoster } from '../server/src/testing/sample-roster';
 import { ADDRESS, runCommand, tempFolder } from '../server/src/testing/server-process';
 import { button, chooseFile, fill, logGuest, signInOnScreen, tap } from './browser';
-import { test } from './fixtures';
+import { reload, test } from './fixtures';
 
 test('from an empty server to a visitor who came and went, all still there after a restart', async ({ newPhone }) => {
   const DATA_DIR = tempFolder();
@@ -54,7 +54,7 @@ test('the demo lets one browser be the guard and a resident, in two tabs', async
     await resident.goto(guard.url());
     await tap(resident, 'हरि बहादुर', /नीलम/);
     await expect(button(resident, 'होम')).toBeVisible();
-    await guard.reload();
+    await reload(guard);
     await logGuest(guard, 'गोपाल', 'A-101');
     await tap(resident, 'आने दें');
     await expect(button(guard, 'अंदर जाने दें')).toBeVisible();

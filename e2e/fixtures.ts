@@ -67,3 +67,8 @@ export function notificationsOn(page: Page): Promise<{ title: string; body: stri
 export async function installed(page: Page): Promise<void> {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 }
+
+/** Just after a screen closes the app steps back in history, which cancels a reload begun in that instant. */
+export function reload(page: Page): Promise<void> {
+  return expect(() => page.reload()).toPass({ timeout: 30_000 });
+}

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { changeVisit, listVisits } from '@society-gate/core/visits/contract';
 import { button, fill, flatTaps, logGuest, tap } from './browser';
-import { installed, notificationsOn, test } from './fixtures';
+import { installed, notificationsOn, reload, test } from './fixtures';
 
 const register = async ({ server, admin }) => (await server.call(admin, listVisits, {})).items;
 
@@ -67,7 +67,7 @@ test('offline, an entry survives a restart, and arrives later without ringing an
   await logGuest(guard, 'गोपाल', 'A-101');
   await tap(guard, 'फ़्लैट में कॉल करें', 'किसी को ऊपर भेजा', 'आने दें', 'अंदर जाने दें');
   await expect(button(guard, 'अभी अंदर · 1')).toBeVisible();
-  await guard.reload();
+  await reload(guard);
   await expect(guard.getByText('ऑफ़लाइन · 4 भेजने बाकी')).toBeVisible();
   await expect(button(guard, 'अभी अंदर · 1')).toBeVisible();
 
@@ -95,7 +95,7 @@ test('a decision that the server refuses asks for attention, and the Let in behi
   await installed(guard);
   await expect(async () => {
     await guard.context().setOffline(false);
-    await guard.reload();
+    await reload(guard);
     await guard.context().setOffline(true);
     await expect(guard.getByTestId('waiting-card')).toBeVisible({ timeout: 2000 });
   }).toPass();
@@ -125,7 +125,7 @@ test('with no socket, the poll brings the card and the notification', async ({ s
   const resident = await phoneOf(society.resident);
   await resident.routeWebSocket('**/ws', () => undefined);
   const caughtUp = resident.waitForResponse('**/visits/current');
-  await resident.reload();
+  await reload(resident);
   await caughtUp;
   await society.logVisit();
   await expect(resident.getByTestId('approval-card')).toBeVisible({ timeout: 25_000 });
@@ -158,7 +158,7 @@ test('Back closes a step, then a screen, then a tab, and a reload keeps the scre
     await expect(button(guard, name)).toBeVisible();
   };
   await tap(guard, 'नई एंट्री');
-  await guard.reload();
+  await reload(guard);
   await tap(guard, 'कैब', 'Ola');
   await backTo(1, 'Ola');
   await backTo(0, 'नई एंट्री');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { newPhone } from '../server/src/testing/test-society';
 import { button, fill, tap } from './browser';
-import { test } from './fixtures';
+import { reload, test } from './fixtures';
 
 test('the office adds flats, invites someone who joins by code from another number, and removes them', async ({
   society,
@@ -43,7 +43,7 @@ test('someone with two roles chooses one, is alerted for the other, and signs ou
   await society.logVisit();
   await tap(page, 'देखें', 'आने दें', 'A-101', /^पदाधिकारी ·/, 'सेटिंग', 'साइन आउट', 'हाँ, साइन आउट करें');
   await expect(button(page, 'कोड भेजें')).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(button(page, 'कोड भेजें')).toBeVisible();
 });
 
