@@ -52,6 +52,8 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
       // A broken connection fails the query in hand and is then replaced. Unheard, its event would end the process.
       client.on('error', () => undefined);
       prepareStatements(client);
+      // The embedded session outlives its clients, and still holds the statements that the last one prepared.
+      await client.query('deallocate all');
       await client.query(ACT_AS_ORDINARY_OWNER);
     },
   });
