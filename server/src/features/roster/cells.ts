@@ -14,6 +14,8 @@ export interface Line {
 /** Room for titles and empty rows around the largest roster. */
 const MAX_LINES = 10 * MAX_ROSTER_ROWS;
 const MAX_UNPACKED_BYTES = 8 * 1024 * 1024;
+const MAX_CELLS = 5_000_000;
+const SHEET = /<(?:\w+:)?sheet\s/g;
 const CELL_ADDRESS = /<(?:\w+:)?(?:c|row)(?=\s)[^<>]*?\sr\s*=\s*["']([A-Z]*)(\d+)["']/g;
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -41,6 +43,18 @@ function readText(text: string, delimiter: string): Line[] | undefined {
   }
 }
 
+/** The reader fills in every cell up to the farthest one named, however few there are. */
+function cellsSpanned(xml: string): number {
+  let [width, height] = [0, 0];
+  for (const [, letters = '', row] of xml.matchAll(CELL_ADDRESS)) {
+    const column = [...letters].reduce((sum, letter) => sum * 26 + Number.parseInt(letter, 36) - 9, 0);
+    width = Math.max(width, column);
+    height = Math.max(height, Number(row));
+  }
+  if (height > MAX_LINES) throw new Refusal('too_many_rows');
+  return width * height;
+}
+
 /** Unpacks only as much as each part declares, and packs it again plainly, so that a false size cannot fill the memory. */
 function withinLimits(workbook: Buffer): Buffer {
   let total = 0;
@@ -52,13 +66,10 @@ function withinLimits(workbook: Buffer): Buffer {
       return true;
     },
   });
-  // The reader fills in every cell up to the farthest one named, however few there are.
-  for (const part of Object.values(parts)) {
-    for (const [, column = '', row] of Buffer.from(part).toString().matchAll(CELL_ADDRESS)) {
-      if (Number(row) > MAX_LINES) throw new Refusal('too_many_rows');
-      if (column.length > 2) throw new Refusal('too_large');
-    }
-  }
+  const texts = Object.values(parts).map((part) => Buffer.from(part).toString());
+  // Any number of sheets may name one part, so each counts as the largest.
+  const sheets = texts.reduce((count, xml) => count + (xml.match(SHEET)?.length ?? 0), 0);
+  if (texts.some((xml) => sheets * cellsSpanned(xml) > MAX_CELLS)) throw new Refusal('too_large');
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
 

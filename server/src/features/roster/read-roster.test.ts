@@ -5,14 +5,14 @@ import { readRoster } from './read-roster';
 const HEADER = 'block,flat,name,phone,role';
 const UMA = { block: 'C', flat: '012', name: 'उमा राव', phone: '+918100000001', role: 'resident' };
 
-function workbook(rows, firstRow = 1) {
+function workbook(rows, firstRow = 1, columns = [...'ABCDE']) {
   const cell = (value, at) =>
     typeof value === 'number'
       ? `<c r="${at}"><v>${value}</v></c>`
       : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
   const xml = rows.map(
     (row, y) =>
-      `<row r="${firstRow + y}">${row.map((value, x) => cell(value, 'ABCDE'[x] + (firstRow + y))).join('')}</row>`,
+      `<row r="${firstRow + y}">${row.map((value, x) => cell(value, columns[x] + (firstRow + y))).join('')}</row>`,
   );
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   return zipSync({
@@ -39,6 +39,14 @@ test.each([
     Buffer.from('\ufeffBlock\tFlat\tName\tPhone\r\nC\t012\tउमा राव\t08100000001\r\n', 'utf16le'),
     2,
   ],
+  ['a sep= line', Buffer.from('sep=;\nblock;flat;name;phone\nC;012;उमा राव;8100000001'), 3],
+  [
+    'headings said twice',
+    Buffer.from('Block/Tower,Flat / Unit No.,Name / नाम,Mobile 1,Mobile 2\nC,012,उमा राव,8100000001,8100000002'),
+    2,
+  ],
+  ['a status that is no occupancy', Buffer.from(`${HEADER},status\nC,012,उमा राव,8100000001,,Active`), 2],
+  ['full-width characters', Buffer.from(`${HEADER}\nC,012,उमा राव,８１０００００００１,ｒｅｓｉｄｅｎｔ`), 2],
   ['mixed line endings', Buffer.from(`${HEADER}\r\n\nC,012,उमा राव,8100000001,\n`), 3],
   ['numbers marked as text', Buffer.from(`${HEADER}\nC,"=""012""",उमा राव,8100000001.0,\nc,'012,Uma,'8100000001,`), 2],
   ['a workbook', workbook([HEADER.split(','), ['C', '012', 'उमा राव', 918100000001]], 3), 4],
@@ -55,6 +63,10 @@ test.each([
   ['C,1,??? ???,8100000002,', 'name_garbled'],
   ['C,1,Ra\u0000vi,8100000002,', 'name_garbled'],
   ['C,1,Ravi 432143214321,8100000002,', 'aadhaar'],
+  ['C,N/A,Ravi,8100000002,', 'flat_missing'],
+  ['C,#DIV/0!,Ravi,8100000002,', 'bad_flat'],
+  ['C,1,#REF!,8100000002,', 'name_missing'],
+  ['-,1,Ravi,8100000002,', 'block_missing'],
   [',1,Ravi,8100000002,', 'block_missing'],
   ['C,1,Ravi,8100000002,?????', 'unknown_role'],
   ['C,2,Ravi,8100000002,owner', 'owner_of_rented_flat'],
@@ -64,6 +76,19 @@ test.each([
 });
 
 test.each([
+  ['beside the role', 'role,Owner/Tenant\n2,Uma,8100000001,resident,Tenant\n2,Ravi,8100000002,resident,Owner', [3]],
+  ['under Status', 'Status\n2,Uma,8100000001,Tenant\n2,Ravi,8100000002,Owner', [3]],
+  ['on one of two lines', 'role\n2,Uma,8100000001,tenant\n2,Ravi,8100000002,\n2,Ravi,8100000002,owner', [3, 4]],
+])('leaves out a landlord who is called the owner %s', async (_, rest, lines) => {
+  expect(await readRoster(Buffer.from(`flat,name,phone,${rest}`))).toMatchObject({
+    rows: [{ name: 'Uma', occupancy: 'tenant' }],
+    errors: lines.map((line) => ({ line, code: 'owner_of_rented_flat' })),
+  });
+});
+
+test.each([
+  ['repeated_column', Buffer.from('flat,owner name,mobile,tenant name\n1,Ravi,8100000002,Uma')],
+  ['too_large', workbook([['far corner']], 19_000, ['ZZ'])],
   ['missing_column', Buffer.from('flat,name\n1,Uma')],
   ['repeated_column', Buffer.from('flat,name,phone,phone\n1,Uma,8100000001,8100000002')],
   ['no_header', Buffer.from('C,1,Uma,8100000001')],

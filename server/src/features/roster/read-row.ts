@@ -30,6 +30,10 @@ const GARBLED = /\?\?|\ufffd|à[¤¥]/;
 
 const EXPONENT = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 
+/** What people type in a cell that has no value. */
+const NO_VALUE = /^(?:\p{Pd}+|n\.?\/?a\.?|nil|none|null|nan)$/iu;
+const FORMULA_ERROR = /^#(?:N\/A|NAME\?|[A-Z/0]+!|#+)$/;
+
 class Skip extends Error {
   constructor(readonly problem: RowProblem) {
     super(problem);
@@ -38,13 +42,26 @@ class Skip extends Error {
 
 /** Without the ways in which a spreadsheet marks a number as text, or writes it as a decimal. */
 function unwrapped(cell: string): string {
-  return latinDigits(cell)
+  return latinDigits(cell.normalize('NFKC'))
     .trim()
+    .replace(NO_VALUE, '')
     .replace(/^="(.*)"$|^'(.*)$/, '$1$2')
     .replace(/^(\d+)\.00?$/, '$1');
 }
 
+function standingIn(cell: string): Standing | undefined {
+  const word = plainWord(cell);
+  return STANDINGS.find(([pattern]) => pattern.test(word))?.[1];
+}
+
+function readStanding(cells: Record<Column, string>): Standing | undefined {
+  const standing = standingIn(cells.role);
+  if (standing?.role !== 'resident') return standing;
+  return { ...standing, occupancy: standing.occupancy ?? standingIn(cells.occupancy)?.occupancy ?? null };
+}
+
 function readName(cell: string): string {
+  if (FORMULA_ERROR.test(cell.trim())) throw new Skip('name_missing');
   if (GARBLED.test(cell)) throw new Skip('name_garbled');
   const name = v.safeParse(Name, cell.replace(/[\r\n]+/g, ' '), { abortPipeEarly: true });
   if (name.success) return name.output;
@@ -67,7 +84,7 @@ function readPhone(cell: string): string {
 
 function readPlace(schema: v.GenericSchema<string, string>, text: string, problem: RowProblem): string {
   const place = v.safeParse(schema, text);
-  if (place.success && !GARBLED.test(text) && !EXPONENT.test(text)) return place.output;
+  if (place.success && ![GARBLED, EXPONENT, FORMULA_ERROR].some((damage) => damage.test(text))) return place.output;
   throw new Skip(holdsAadhaar(text) ? 'aadhaar' : problem);
 }
 
@@ -83,7 +100,7 @@ function readHome(cells: Record<Column, string>, hasBlocks: boolean): Pick<Roste
 }
 
 export function readRow(line: number, cells: Record<Column, string>, hasBlocks: boolean): RosterRow | RowProblem {
-  const standing = STANDINGS.find(([pattern]) => pattern.test(plainWord(cells.role)))?.[1];
+  const standing = readStanding(cells);
   try {
     const person = { name: readName(cells.name), phone: readPhone(cells.phone) };
     // Question marks are punctuation, and would otherwise pass as a blank role.
@@ -98,7 +115,7 @@ export function readRow(line: number, cells: Record<Column, string>, hasBlocks: 
 
 /** Whether a row says that its flat is rented, even if the row is skipped for something else. */
 export function namesTenant(cells: Record<Column, string>): boolean {
-  return STANDINGS.some(([pattern, { occupancy }]) => occupancy === 'tenant' && pattern.test(plainWord(cells.role)));
+  return [cells.role, cells.occupancy].some((cell) => standingIn(cell)?.occupancy === 'tenant');
 }
 
 export function placeOf(cells: Record<Column, string>): [block: string | null, flat: string] {
