@@ -1,7 +1,14 @@
-import notifee, { AndroidImportance, AuthorizationStatus, type Event, EventType } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type IOSNotificationCategory,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { Alerts } from './alerts.types';
 import { preferences } from './preferences';
+import { inTurn } from './turns';
 
 const ASKED_KEY = 'asked-for-notifications';
 const BODY = 'default';
@@ -9,6 +16,14 @@ const BODY = 'default';
 /** Android's notifications are HTML, and a visitor's name must stay text. */
 function escaped(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+}
+
+/** iOS replaces the whole list, so two additions at once would lose one notification's buttons. */
+function addCategory(category: IOSNotificationCategory): Promise<void> {
+  return inTurn('notification-categories', async () => {
+    const others = (await notifee.getNotificationCategories()).filter((known) => known.id !== category.id);
+    await notifee.setNotificationCategories([...others, category]);
+  });
 }
 
 export const alerts: Alerts = {
@@ -30,8 +45,7 @@ export const alerts: Alerts = {
       id: [channel.id, ...actions.map(({ id: action }) => action)].join('.'),
       actions: actions.map(({ id: action, label }) => ({ id: action, title: label, authenticationRequired: true })),
     };
-    const others = (await notifee.getNotificationCategories()).filter((known) => known.id !== category.id);
-    await notifee.setNotificationCategories([...others, category]);
+    await addCategory(category);
     const asText = Platform.OS === 'android' ? escaped : String;
     await notifee.displayNotification({
       id,
@@ -54,6 +68,7 @@ export const alerts: Alerts = {
       await listener({ action, data: (detail.notification?.data ?? {}) as Record<string, string> });
     }
     notifee.onForegroundEvent(onEvent);
+    // A press that starts the app arrives here too, so reading the initial notification would repeat it.
     notifee.onBackgroundEvent(onEvent);
   },
 };

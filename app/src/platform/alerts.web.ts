@@ -13,7 +13,9 @@ export const alerts: Alerts = {
     if (!isSupported) return 'denied';
     return Notification.permission === 'default' ? 'unasked' : Notification.permission;
   },
-  ask: async () => void (await Notification.requestPermission()),
+  async ask() {
+    if (isSupported) await Notification.requestPermission();
+  },
   async show({ id, title, body, data, channel, actions }) {
     const options = {
       tag: id,

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useImperativeHandle } from 'react';
 import {
   Camera,
   CommonResolutions,
+  getDefaultCameraDevice,
   useCameraDevice,
   useCameraPermission,
   usePhotoOutput,
@@ -17,22 +18,39 @@ export function PhotoCamera({ ref, onUnavailable }: CameraProps): ReactElement |
   const output = usePhotoOutput({ targetResolution: CommonResolutions.VGA_4_3, containerFormat: 'jpeg' });
 
   useEffect(() => {
-    if (!hasPermission) requestPermission().then((isGranted) => isGranted || onUnavailable());
+    if (!hasPermission) requestPermission().then((isGranted) => isGranted || onUnavailable('denied'));
   }, [hasPermission, requestPermission, onUnavailable]);
+
+  useEffect(() => {
+    if (!hasPermission) return;
+    // The hook gives no device both while it loads and when there is none.
+    getDefaultCameraDevice('back').then(
+      (found) => found || onUnavailable('missing'),
+      () => onUnavailable('missing'),
+    );
+  }, [hasPermission, onUnavailable]);
 
   useImperativeHandle(ref, () => ({
     async take() {
-      const photo = await output.capturePhoto({}, {});
-      const image = await photo.toImageAsync();
-      const small = await image.resizeAsync(...photoSize(image.width, image.height));
-      const { buffer } = await small.toEncodedImageDataAsync('jpg', QUALITY_PERCENT);
-      const jpeg = fromByteArray(new Uint8Array(buffer));
       // These hold native memory that the garbage collector does not count.
-      for (const picture of [photo, image, small]) picture.dispose();
-      return jpeg;
+      const pictures: { dispose(): void }[] = [];
+      try {
+        const photo = await output.capturePhoto({}, {});
+        pictures.push(photo);
+        const image = await photo.toImageAsync();
+        pictures.push(image);
+        const small = await image.resizeAsync(...photoSize(image.width, image.height));
+        pictures.push(small);
+        const { buffer } = await small.toEncodedImageDataAsync('jpg', QUALITY_PERCENT);
+        return fromByteArray(new Uint8Array(buffer));
+      } finally {
+        for (const picture of pictures) picture.dispose();
+      }
     },
   }));
 
   if (!hasPermission || !device) return null;
-  return <Camera isActive device={device} outputs={[output]} onError={onUnavailable} style={{ flex: 1 }} />;
+  return (
+    <Camera isActive device={device} outputs={[output]} onError={() => onUnavailable('missing')} style={{ flex: 1 }} />
+  );
 }

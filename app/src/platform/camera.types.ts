@@ -8,7 +8,7 @@ export interface CameraHandle {
 /** A live view from the rear camera that fills its parent, and asks for permission itself. */
 export interface CameraProps {
   ref: Ref<CameraHandle>;
-  onUnavailable(): void;
+  onUnavailable(why: 'denied' | 'missing'): void;
 }
 
 const LONGEST_SIDE_PX = 480;

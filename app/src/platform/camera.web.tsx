@@ -11,7 +11,9 @@ export function PhotoCamera({ ref, onUnavailable }: CameraProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {
-    const opening = openCamera().catch(() => onUnavailable());
+    const opening = openCamera().catch((error: Error) =>
+      onUnavailable(error.name === 'NotAllowedError' ? 'denied' : 'missing'),
+    );
     opening.then((stream) => {
       if (stream && video.current) video.current.srcObject = stream;
     });

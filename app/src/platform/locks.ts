@@ -1,4 +1,5 @@
 import type { Exclusively } from './locks.types';
+import { inTurn } from './turns';
 
 /** A phone runs one copy of the app. */
-export const exclusively: Exclusively = (_, job) => job();
+export const exclusively: Exclusively = inTurn;

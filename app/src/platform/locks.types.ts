@@ -1,2 +1,2 @@
-/** Runs a job while no other browser tab runs one of the same name. */
-export type Exclusively = (name: string, job: () => Promise<void>) => Promise<void>;
+/** Runs a job while no other of the same name runs, here or in another browser tab. */
+export type Exclusively = <T>(name: string, job: () => Promise<T>) => Promise<T>;
