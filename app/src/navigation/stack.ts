@@ -52,19 +52,10 @@ export function resetStack(newOwner: string): void {
   setStack(saved.owner === owner ? saved.opened.filter(({ name }) => screens.has(name)) : []);
 }
 
-function entryFor(name: string, props: object): Opened {
-  return { key: `${Date.now()}-${opened++}`, name, props };
-}
-
 export function open<Props extends object>({ name }: ScreenRef<Props>, props: Props): void {
   const top = stack.get().at(-1);
   const isDoubleTap = top?.name === name && JSON.stringify(top.props) === JSON.stringify(props);
-  if (!isDoubleTap) setStack([...stack.get(), entryFor(name, props)]);
-}
-
-/** Swaps the top screen, so that Back does not return to a finished step. */
-export function replace<Props extends object>({ name }: ScreenRef<Props>, props: Props): void {
-  setStack([...stack.get().slice(0, -1), entryFor(name, props)]);
+  if (!isDoubleTap) setStack([...stack.get(), { key: `${Date.now()}-${opened++}`, name, props }]);
 }
 
 /** Closes the top screen, whatever it has asked of Back. */

@@ -2,7 +2,7 @@ import { type ComponentRef, type ReactElement, type Ref, useState } from 'react'
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Column } from './layout';
 import { FONT, Text } from './Text';
-import { type Icon, useTheme } from './theme';
+import { useTheme } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
 const KEYBOARDS = {
@@ -16,8 +16,6 @@ const KEYBOARDS = {
   search: { inputMode: 'search', autoCapitalize: 'none', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
-const ICON_SIZE = 22;
-
 interface Props {
   label: string;
   value: string;
@@ -26,11 +24,9 @@ interface Props {
   keyboard?: keyof typeof KEYBOARDS;
   error?: string;
   hint?: string;
-  icon?: Icon;
   multiline?: boolean;
   autoFocus?: boolean;
   onSubmit?(): void;
-  onBlur?(): void;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
@@ -44,16 +40,7 @@ export function FieldError({ text }: { text?: string }): ReactElement | null {
   ) : null;
 }
 
-export function Input({
-  label,
-  keyboard = 'text',
-  error,
-  hint,
-  icon: Glyph,
-  onSubmit,
-  onBlur,
-  ...input
-}: Props): ReactElement {
+export function Input({ label, keyboard = 'text', error, hint, onSubmit, ...input }: Props): ReactElement {
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
   const isSearch = keyboard === 'search';
@@ -64,42 +51,29 @@ export function Input({
           {label}
         </Text>
       )}
-      <View>
-        <TextInput
-          autoComplete="off"
-          {...KEYBOARDS[keyboard]}
-          {...input}
-          aria-label={label}
-          placeholder={isSearch ? label : undefined}
-          placeholderTextColor={theme.quiet}
-          onSubmitEditing={() => onSubmit?.()}
-          onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
-          style={{
-            ...FONT,
-            minHeight: input.multiline ? 2 * theme.target : theme.target,
-            paddingLeft: Glyph ? SPACE.m + ICON_SIZE + SPACE.s : SPACE.m,
-            paddingRight: SPACE.m,
-            paddingVertical: SPACE.s,
-            fontSize: theme.bodySize,
-            color: theme.text,
-            backgroundColor: theme.card,
-            borderRadius: RADIUS,
-            borderWidth: theme.border,
-            borderColor: error ? theme.tones.no.line : isFocused ? theme.main : theme.edge,
-          }}
-        />
-        {Glyph && (
-          <View
-            style={{ position: 'absolute', left: SPACE.m, top: (theme.target - ICON_SIZE) / 2, pointerEvents: 'none' }}
-          >
-            <Glyph color={theme.quiet} size={ICON_SIZE} />
-          </View>
-        )}
-      </View>
+      <TextInput
+        autoComplete="off"
+        {...KEYBOARDS[keyboard]}
+        {...input}
+        aria-label={label}
+        placeholder={isSearch ? label : undefined}
+        placeholderTextColor={theme.quiet}
+        onSubmitEditing={() => onSubmit?.()}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{
+          ...FONT,
+          minHeight: input.multiline ? 2 * theme.target : theme.target,
+          paddingHorizontal: SPACE.m,
+          paddingVertical: SPACE.s,
+          fontSize: theme.bodySize,
+          color: theme.text,
+          backgroundColor: theme.card,
+          borderRadius: RADIUS,
+          borderWidth: theme.border,
+          borderColor: error ? theme.tones.no.line : isFocused ? theme.main : theme.edge,
+        }}
+      />
       {hint && !error ? <Text variant="small">{hint}</Text> : <FieldError text={error} />}
     </Column>
   );

@@ -4,14 +4,13 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { back, LevelContext, useIsShown } from '../navigation/stack';
 import { IconButton } from './Button';
-import { LanguageSwitch } from './LanguageSwitch';
-import { useWords } from './language';
+import { setLanguage, useLanguage, useWords } from './language';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Toast } from './Toast';
 import { Touch } from './Touch';
 import { useTheme } from './theme';
-import { SPACE } from './tokens';
+import { SMALL_TARGET, SPACE } from './tokens';
 import { commonWords } from './words';
 
 interface Heading {
@@ -25,21 +24,30 @@ export const ScreenChrome = createContext<{ home?: Heading; status?: ReactNode; 
 
 interface Props extends Partial<Heading> {
   children: ReactNode;
-  /** Buttons in the header, before the language switch. */
-  actions?: ReactNode;
   /** Pinned within the thumb's reach. */
   footer?: ReactNode;
   /** False when the content is a List, which scrolls by itself. */
   scroll?: boolean;
 }
 
-function Header({
-  title,
-  subtitle,
-  onTitlePress,
-  status,
-  actions,
-}: Heading & { status?: ReactNode; actions?: ReactNode }): ReactElement {
+function LanguageSwitch(): ReactElement {
+  const theme = useTheme();
+  const other =
+    useLanguage() === 'hi' ? ({ code: 'en', name: 'English' } as const) : ({ code: 'hi', name: 'हिन्दी' } as const);
+  return (
+    <Touch
+      label={other.name}
+      onPress={() => setLanguage(other.code)}
+      style={[styles.language, { borderColor: theme.edge }]}
+    >
+      <Text variant="small" bold colour={theme.text}>
+        {other.name}
+      </Text>
+    </Touch>
+  );
+}
+
+function Header({ title, subtitle, onTitlePress, status }: Heading & { status?: ReactNode }): ReactElement {
   const theme = useTheme();
   const words = useWords(commonWords);
   const isPushed = useContext(LevelContext) > 0;
@@ -73,22 +81,17 @@ function Header({
           heading
         )}
       </Column>
-      {actions}
       <LanguageSwitch />
     </View>
   );
 }
 
-export function Screen({ children, actions, footer, scroll = true, title, ...heading }: Props): ReactElement {
+export function Screen({ children, footer, scroll = true, title, ...heading }: Props): ReactElement {
   const { home, status, banner } = useContext(ScreenChrome);
   const isShown = useIsShown();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Header
-        {...(title === undefined && home ? home : { ...heading, title: title ?? '' })}
-        status={status}
-        actions={actions}
-      />
+      <Header {...(title === undefined && home ? home : { ...heading, title: title ?? '' })} status={status} />
       {isShown && banner}
       {scroll ? (
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill} contentContainerStyle={styles.content}>
@@ -107,6 +110,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: SPACE.m },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 68, paddingVertical: 2 },
   afterArrow: { marginLeft: -SPACE.m },
+  language: {
+    minHeight: SMALL_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    borderWidth: 1,
+    borderRadius: SMALL_TARGET / 2,
+  },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACE.m, paddingBottom: SPACE.s },
   footer: { gap: SPACE.s, paddingVertical: SPACE.s },

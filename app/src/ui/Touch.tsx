@@ -6,7 +6,7 @@ interface Props {
   onPress(): void;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
-  role?: 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
+  role?: 'button' | 'radio' | 'checkbox' | 'tab';
   selected?: boolean;
   disabled?: boolean;
 }
@@ -17,7 +17,7 @@ export function Touch({ label, onPress, children, style, role = 'button', select
     <Pressable
       role={role}
       aria-label={label}
-      aria-checked={role === 'button' || role === 'tab' ? undefined : selected === true}
+      aria-checked={role === 'radio' || role === 'checkbox' ? selected === true : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
       disabled={disabled}
       onPress={() => onPress()}

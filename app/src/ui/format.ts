@@ -50,13 +50,6 @@ export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
 }
 
-/** Paise are shown only when there are some: ₹1,23,456 and ₹40.50. */
-export function formatRupees(paise: number): string {
-  const amount = Math.abs(Math.round(paise));
-  const fraction = amount % 100 ? `.${twoDigits(amount % 100)}` : '';
-  return `${paise < 0 && amount ? '−' : ''}₹${formatCount(Math.floor(amount / 100))}${fraction}`;
-}
-
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
